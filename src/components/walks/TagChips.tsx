@@ -1,0 +1,24 @@
+import type { ReactNode } from 'react';
+
+import { Chip } from '@/components/ui/Chip';
+import { TAG_LABELS, TAGS } from '@/constants/walks';
+import type { Tag } from '@/types/api';
+import { toggleItem } from '@/utils/toggleItem';
+
+interface TagChipsProps {
+  selectedTags: Tag[];
+  excludedTags?: Tag[];
+  onChange(tags: Tag[]): void;
+}
+
+export function TagChips({ selectedTags, excludedTags = [], onChange }: TagChipsProps): ReactNode {
+  return TAGS.filter((tag) => !excludedTags.includes(tag)).map((tag) => (
+    <Chip
+      key={tag}
+      role="checkbox"
+      label={TAG_LABELS[tag]}
+      isSelected={selectedTags.includes(tag)}
+      onPress={() => onChange(toggleItem(selectedTags, tag))}
+    />
+  ));
+}
