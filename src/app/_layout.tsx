@@ -77,7 +77,6 @@ function Navigator({ isSignedIn }: { isSignedIn: boolean }): ReactNode {
         <Stack.Screen name="(tabs)" />
         <Stack.Screen name="trips/plan" />
         <Stack.Screen name="trips/active" />
-        <Stack.Screen name="trips/edit" />
         <Stack.Screen name="alerts/[id]" />
         <Stack.Screen name="walks/[id]" />
         <Stack.Screen name="tracks/[id]" />

@@ -1,12 +1,12 @@
 import { useState } from 'react';
 
 import type { Position } from '@/types/geo';
-import { fitCamera, type MapCamera } from '@/utils/mapCamera';
+import { fitCamera, hasExtentChanged, type MapCamera } from '@/utils/mapCamera';
 
-/** Returns a camera that changes only when the extent of `positions` does, or on `recenterMap`. */
+/** Returns a camera around `positions`. A small change in them leaves the user's own zoom alone. */
 export function useFittedCamera(positions: Position[]): { camera: MapCamera; recenterMap(): void } {
-  const fittedCamera = fitCamera(positions);
-  const [camera, setCamera] = useState(fittedCamera);
-  if (JSON.stringify(camera) !== JSON.stringify(fittedCamera)) setCamera(fittedCamera);
-  return { camera, recenterMap: () => setCamera({ ...fittedCamera }) };
+  const [fit, setFit] = useState(() => ({ positions, camera: fitCamera(positions) }));
+  const recenterMap = (): void => setFit({ positions, camera: fitCamera(positions) });
+  if (hasExtentChanged(fit.positions, positions)) recenterMap();
+  return { camera: fit.camera, recenterMap };
 }

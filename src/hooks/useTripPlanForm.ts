@@ -23,6 +23,7 @@ import { useOpenTrip } from './useTrips';
 interface TripPlanForm {
   tripId: string;
   form: ApiForm<TripFormValues>;
+  clearForm(): void;
   savePlan(): Promise<void>;
   startTrip(): Promise<void>;
   validatePlan(onValid: (values: TripFormValues) => void): Promise<void>;
@@ -126,6 +127,8 @@ export function useTripPlanForm(requestedTripId: string | undefined): TripPlanFo
   return {
     tripId,
     form,
+    clearForm: () =>
+      form.reset({ ...buildEmptyForm(clock.getNow()), contact_ids: getValues('contact_ids') }),
     savePlan: () => submitAndReportErrors(savePlan),
     startTrip: () => submitAndReportErrors(startTrip),
     validatePlan: (onValid) => submitAndReportErrors(form.handleSubmit(onValid)),

@@ -16,3 +16,16 @@ export function fitCamera(positions: Position[]): MapCamera {
     ? { center: getCenter(bounds), zoom: ZOOM.street }
     : bounds;
 }
+
+/** Whether a corner of the bounds has moved by more than a tenth of their diagonal. */
+export function hasExtentChanged(previousPositions: Position[], positions: Position[]): boolean {
+  if (positions.length === 0) return false;
+  if (previousPositions.length === 0) return true;
+  const previous = getBounds(previousPositions);
+  const { southWest, northEast } = getBounds(positions);
+  const shiftM = Math.max(
+    measureDistanceM(previous.southWest, southWest),
+    measureDistanceM(previous.northEast, northEast),
+  );
+  return shiftM > Math.max(MIN_FITTED_DIAGONAL_M, measureDistanceM(southWest, northEast)) / 10;
+}

@@ -26,8 +26,9 @@ export function searchTowns(query: string): Town[] {
 }
 
 function normalizeSearchText(text: string): string {
+  // On Hermes `normalize` calls into the platform, so it runs only on text that is not ASCII.
   return text
-    .normalize('NFKD')
+    .replace(/[^ -~]+/g, (characters) => characters.normalize('NFKD'))
     .replace(/[\u0300-\u036f'’‘ʼ`,]/g, '')
     .replace(/\s+/g, ' ')
     .trim()

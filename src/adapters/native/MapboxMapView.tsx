@@ -18,7 +18,6 @@ import type { MapCamera } from '@/utils/mapCamera';
 import { MAP_PADDING, type MapViewProps } from '../map';
 import { BreadcrumbLayer, ClusterLayers, PinLayer, RouteLayers } from './MapboxLayers';
 
-const ACCESS_TOKEN = process.env.EXPO_PUBLIC_MAPBOX_TOKEN;
 const CAMERA_ANIMATION_MS = 400;
 const ORNAMENT_MARGIN = 8;
 
@@ -26,12 +25,13 @@ let initialization: Promise<void> | undefined;
 
 /** Android crashes when a map is created before a token is set, so this renders none until then. */
 export function MapboxMapView(props: MapViewProps): ReactNode {
+  const accessToken = process.env.EXPO_PUBLIC_MAPBOX_TOKEN;
   const [isInitialized, setIsInitialized] = useState(false);
   useEffect(() => {
-    if (!ACCESS_TOKEN) return;
-    initialization ??= setAccessToken(ACCESS_TOKEN).then(() => setTelemetryEnabled(false));
+    if (!accessToken) return;
+    initialization ??= setAccessToken(accessToken).then(() => setTelemetryEnabled(false));
     initialization.then(() => setIsInitialized(true), logError);
-  }, []);
+  }, [accessToken]);
 
   if (isInitialized) return <InitializedMap {...props} />;
   return (
@@ -41,7 +41,7 @@ export function MapboxMapView(props: MapViewProps): ReactNode {
         { paddingTop: props.insets?.top, paddingBottom: props.insets?.bottom },
       ]}
     >
-      {!ACCESS_TOKEN && <Text style={styles.blankText}>Map unavailable</Text>}
+      {!accessToken && <Text style={styles.blankText}>Map unavailable</Text>}
     </View>
   );
 }

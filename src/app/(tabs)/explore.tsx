@@ -16,8 +16,8 @@ import { useToast } from '@/hooks/useToast';
 import { useWalkMarkers } from '@/hooks/useWalks';
 import type { SortOrder, Tag } from '@/types/api';
 import type { LatLng } from '@/types/geo';
-import { roundLatLng } from '@/utils/geo';
-import { ZOOM } from '@/utils/mapCamera';
+import { roundLatLng, toPosition } from '@/utils/geo';
+import { fitCamera, type MapCamera, ZOOM } from '@/utils/mapCamera';
 
 const DEFAULT_CAMERA = { center: DEFAULT_MAP_CENTER, zoom: ZOOM.region };
 /** About 100 m: enough to sort by, without sending an exact position. */
@@ -29,8 +29,10 @@ export default function ExploreScreen(): ReactNode {
   const [text, setText] = useState('');
   const [tags, setTags] = useState<Tag[]>([]);
   const [sort, setSort] = useState<SortOrder>('distance');
-  const [camera, setCamera] = useState(DEFAULT_CAMERA);
+  const [camera, setCamera] = useState<MapCamera>(DEFAULT_CAMERA);
   const [mapCenter, setMapCenter] = useState(DEFAULT_MAP_CENTER);
+  /** The search text at the time that the user last chose where to centre the map. */
+  const [placeSearchText, setPlaceSearchText] = useState('');
   const position = useCurrentPosition();
   const positionRequest = useRequestPosition();
   if (position && camera === DEFAULT_CAMERA) setCamera({ center: position, zoom: ZOOM.region });
@@ -38,12 +40,20 @@ export default function ExploreScreen(): ReactNode {
   const origin = roundLatLng(position ?? mapCenter, ORIGIN_DECIMAL_COUNT);
   const search = { text: useDebouncedValue(text.trim()), tags, sort, origin };
   const markers = useWalkMarkers(search).data;
+  const [previousMarkers, setPreviousMarkers] = useState(markers);
+  if (markers !== previousMarkers) {
+    setPreviousMarkers(markers);
+    // Without a position, distances follow the map's centre, so only the user moves the map.
+    if (position && search.text && search.text !== placeSearchText && markers?.length)
+      setCamera(fitCamera(markers.map(toPosition)));
+  }
 
   function centerMap(center: LatLng): void {
     Keyboard.dismiss();
     setCamera({ center, zoom: ZOOM.town });
     // A blank map reports no centre of its own.
     setMapCenter(center);
+    setPlaceSearchText(search.text);
   }
 
   function clearFilters(): void {

@@ -1,10 +1,24 @@
-import type { ReactNode } from 'react';
+import { useIsFocused } from 'expo-router';
+import { type ReactNode, useEffect } from 'react';
 
 import { ActiveTrip } from '@/components/trips/ActiveTrip';
-import { NoOpenTrip } from '@/components/trips/NoOpenTrip';
-import { useOpenTrip } from '@/hooks/useTrips';
+import { QueryStatus } from '@/components/ui/QueryStatus';
+import { Screen } from '@/components/ui/Screen';
+import { useCurrentTrips, useOpenTrip } from '@/hooks/useTrips';
+import { goHome } from '@/utils/navigation';
 
 export default function ActiveTripScreen(): ReactNode {
+  const trips = useCurrentTrips();
   const trip = useOpenTrip();
-  return trip ? <ActiveTrip key={trip.plan.id} trip={trip} /> : <NoOpenTrip />;
+  const shouldLeave = useIsFocused() && trips.data !== undefined && trip === null;
+  useEffect(() => {
+    if (shouldLeave) goHome();
+  }, [shouldLeave]);
+
+  if (trip) return <ActiveTrip key={trip.plan.id} trip={trip} />;
+  return (
+    <Screen title="Your trip">
+      <QueryStatus query={trips} subject="your trip" />
+    </Screen>
+  );
 }

@@ -12,6 +12,7 @@ import { PlanPrompts } from '@/components/plan/PlanPrompts';
 import { StartPointField } from '@/components/plan/StartPointField';
 import { Button } from '@/components/ui/Button';
 import { Card, RowCard } from '@/components/ui/Card';
+import { ConfirmDialog } from '@/components/ui/ConfirmDialog';
 import { ListRow } from '@/components/ui/ListRow';
 import { Screen } from '@/components/ui/Screen';
 import { Section } from '@/components/ui/Section';
@@ -20,10 +21,11 @@ import { useTripPlanForm } from '@/hooks/useTripPlanForm';
 import type { TripFormValues } from '@/utils/tripForm';
 
 export default function PlanTripScreen(): ReactNode {
-  const { tripId, form, savePlan, startTrip, validatePlan } = useTripPlanForm(
+  const { tripId, form, savePlan, startTrip, validatePlan, clearForm } = useTripPlanForm(
     useLocalSearchParams<{ id?: string }>().id,
   );
   const [previewValues, setPreviewValues] = useState<TripFormValues | null>(null);
+  const [isClearing, setIsClearing] = useState(false);
   const { isSubmitting } = form.formState;
 
   const footer = (
@@ -49,14 +51,18 @@ export default function PlanTripScreen(): ReactNode {
 
   return (
     <FormProvider {...form}>
-      <Screen title="Plan trip" footer={footer}>
+      <Screen
+        title="Plan trip"
+        headerAction={<Button variant="text" label="Clear" onPress={() => setIsClearing(true)} />}
+        footer={footer}
+      >
         <PlanPrompts />
         <Card>
           <TextField
             control={form.control}
             name="title"
             label="Title"
-            placeholder="Bouddi coastal walk"
+            placeholder="Name this trip"
           />
           <ActivityField />
         </Card>
@@ -108,6 +114,16 @@ export default function PlanTripScreen(): ReactNode {
           tripId={tripId}
           values={previewValues}
           onClose={() => setPreviewValues(null)}
+        />
+      )}
+      {isClearing && (
+        <ConfirmDialog
+          isDestructive
+          title="Clear this form?"
+          body="Everything that you entered here will be removed."
+          confirmLabel="Clear form"
+          onConfirm={clearForm}
+          onClose={() => setIsClearing(false)}
         />
       )}
     </FormProvider>

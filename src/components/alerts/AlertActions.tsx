@@ -11,6 +11,7 @@ import type { Alert } from '@/types/api';
 import { getFirstName } from '@/utils/formatText';
 
 const EMERGENCY_NUMBER = '000';
+const MAX_BUTTON_NAME_LENGTH = 9;
 
 export function AlertActions({ alert }: { alert: Alert }): ReactNode {
   const { sharing } = useServices().adapters;
@@ -32,7 +33,7 @@ export function AlertActions({ alert }: { alert: Alert }): ReactNode {
           <Button
             className="flex-1"
             icon={Phone}
-            label={`Call ${firstName}`}
+            label={`Call ${firstName.length > MAX_BUTTON_NAME_LENGTH ? 'them' : firstName}`}
             onPress={() => callNumber(alert.phone)}
           />
         )}

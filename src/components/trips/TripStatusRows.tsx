@@ -1,9 +1,8 @@
-import { router } from 'expo-router';
 import Bell from 'lucide-react-native/icons/bell';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import MapPinOff from 'lucide-react-native/icons/map-pin-off';
 import Pencil from 'lucide-react-native/icons/pencil';
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 
 import { Avatar } from '@/components/ui/Avatar';
@@ -14,9 +13,12 @@ import { formatNameList } from '@/utils/formatText';
 import { formatAge, formatTimeAndDay } from '@/utils/formatTime';
 import { getAlertTime } from '@/utils/openTrip';
 
+import { EditTripSheet } from './EditTripSheet';
+
 /** What the server holds for an open trip: who it alerts, and the last location. */
 export function TripStatusRows({ trip }: { trip: Trip }): ReactNode {
   const now = useCurrentMinute();
+  const [isEditing, setIsEditing] = useState(false);
   const isAlerted = trip.status === 'alerted';
   return (
     <View>
@@ -41,8 +43,9 @@ export function TripStatusRows({ trip }: { trip: Trip }): ReactNode {
         icon={Pencil}
         title="Edit trip"
         subtitle={isAlerted ? 'Route, notes and sharing' : 'Route, notes, contacts and sharing'}
-        onPress={() => router.push('/trips/edit')}
+        onPress={() => setIsEditing(true)}
       />
+      {isEditing && <EditTripSheet trip={trip} onClose={() => setIsEditing(false)} />}
     </View>
   );
 }

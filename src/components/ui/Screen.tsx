@@ -58,6 +58,7 @@ export function Screen({
           style={{ flex: 1 }}
           bottomOffset={KEYBOARD_OFFSET}
           keyboardShouldPersistTaps="handled"
+          keyboardDismissMode="interactive"
         >
           <View
             className="gap-3 px-5 pt-2"
