@@ -3,7 +3,7 @@ use std::{
     path::PathBuf,
 };
 
-use anyhow::{Context, ensure};
+use anyhow::ensure;
 use backby_server::{
     catalogue::{
         self, ExportFormat,
@@ -19,6 +19,11 @@ use clap::{Parser, Subcommand};
 use sqlx::PgConnection;
 use url::Url;
 use uuid::Uuid;
+
+// glibc's allocator keeps each 19 MiB Argon2 buffer, so 30 sign-ups would hold over 500 MB.
+#[cfg(target_os = "linux")]
+#[global_allocator]
+static ALLOCATOR: tikv_jemallocator::Jemalloc = tikv_jemallocator::Jemalloc;
 
 #[derive(Parser)]
 #[command(version, about)]
@@ -119,12 +124,8 @@ async fn import_files(
     paths: &[PathBuf],
     is_dry_run: bool,
 ) -> anyhow::Result<()> {
-    let mut files = Vec::new();
-    for path in paths {
-        let name = path.display().to_string();
-        let bytes = std::fs::read(path).with_context(|| format!("cannot read {name}"))?;
-        files.push(CatalogueFile { name, bytes });
-    }
+    let files =
+        paths.iter().map(|path| CatalogueFile::read(path)).collect::<Result<Vec<_>, _>>()?;
     let report = import_walks(connection, &files, is_dry_run).await?;
     for column in &report.ignored_columns {
         eprintln!("warning: ignored the unknown column {column:?}");

@@ -15,8 +15,6 @@ use crate::{
     photos::store::PhotoStore,
 };
 
-const BACKGROUND_POOL_SIZE: u32 = 6;
-
 pub type AppState = Arc<App>;
 
 /// What an entry point hands to the application.
@@ -55,7 +53,7 @@ impl App {
     pub fn new(options: AppOptions) -> AppState {
         Arc::new(Self {
             pool: database::create_pool(&options.database, options.database_pool_size),
-            background_pool: database::create_pool(&options.database, BACKGROUND_POOL_SIZE),
+            background_pool: database::create_background_pool(&options.database),
             clock: options.clock,
             push_sender: options.push_sender,
             mailer: options.mailer,

@@ -1,6 +1,9 @@
-use std::collections::{BTreeSet, HashMap};
+use std::{
+    collections::{BTreeSet, HashMap},
+    path::Path,
+};
 
-use anyhow::{bail, ensure};
+use anyhow::{Context, bail, ensure};
 use sqlx::{Connection, PgConnection};
 
 use super::{
@@ -17,6 +20,14 @@ const MAX_QUOTED_VALUE_LENGTH: usize = 80;
 pub struct CatalogueFile {
     pub name: String,
     pub bytes: Vec<u8>,
+}
+
+impl CatalogueFile {
+    pub fn read(path: &Path) -> anyhow::Result<Self> {
+        let name = path.display().to_string();
+        let bytes = std::fs::read(path).with_context(|| format!("cannot read {name}"))?;
+        Ok(Self { name, bytes })
+    }
 }
 
 #[derive(Debug, Default, PartialEq)]

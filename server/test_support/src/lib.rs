@@ -13,6 +13,8 @@ pub mod tcp_proxy;
 
 use std::time::{Duration, Instant};
 
+use chrono::{DateTime, Utc};
+
 /// Polls `condition`, and panics with `description` if it stays false for 30 seconds.
 pub async fn wait_until(description: &str, condition: impl AsyncFnMut() -> bool) {
     wait_with_timeout(description, Duration::from_secs(30), condition).await;
@@ -28,4 +30,8 @@ pub async fn wait_with_timeout(
         assert!(started_at.elapsed() < timeout, "timed out after {timeout:?} until {description}");
         tokio::time::sleep(Duration::from_millis(25)).await;
     }
+}
+
+pub async fn sleep_until(time: DateTime<Utc>) {
+    tokio::time::sleep((time - Utc::now()).to_std().unwrap_or_default()).await;
 }

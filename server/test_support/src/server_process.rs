@@ -14,7 +14,7 @@ use url::Url;
 
 use crate::{
     api_client::ApiClient, database::TestDatabase, mock_gateway::MockGateway,
-    smtp_server::SmtpServer, tcp_proxy::TcpProxy, wait_until,
+    population::get_session_token, smtp_server::SmtpServer, tcp_proxy::TcpProxy, wait_until,
 };
 
 /// A database, push gateway, SMTP server and photo directory, with the settings that name them.
@@ -103,6 +103,11 @@ impl ServerProcess {
     pub async fn is_healthy(&self) -> bool {
         let response = self.client.build_request(Method::GET, "/health").send().await;
         response.is_ok_and(|response| response.status() == 200)
+    }
+
+    /// A client that is signed in as the population's user `index`.
+    pub fn build_user_client(&self, index: usize) -> ApiClient {
+        self.client.with_token(&get_session_token(index))
     }
 
     pub fn get_process_id(&self) -> u32 {

@@ -8,7 +8,7 @@ use tempfile::NamedTempFile;
 use test_support::{
     api_client::ApiClient,
     files::build_jpeg,
-    population::{self, get_session_token, insert_population, schedule_trips},
+    population::{self, insert_population, schedule_trips},
     server_process::Deployment,
     smtp_server::UNKNOWN_RECIPIENT,
 };
@@ -147,11 +147,10 @@ async fn event_reaches_socket_on_other_replica() {
     let (first, second) = tokio::join!(deployment.start_server(), deployment.start_server());
     wait_until("both relays listen", async || deployment.database.count_listeners().await == 2)
         .await;
-    let token = get_session_token(0);
-    let mut socket = first.client.with_token(&token).open_event_socket().await;
+    let mut socket = first.build_user_client(0).open_event_socket().await;
 
     let path = format!("/v1/trips/{}/check-in", population::get_id(0));
-    second.client.with_token(&token).post_empty(&path).await.expect_status(200);
+    second.build_user_client(0).post_empty(&path).await.expect_status(200);
 
     let message = socket.next().await.unwrap().unwrap();
     assert_eq!(message.to_text().unwrap(), r#"{"type":"changed","resource":"trips"}"#);
@@ -176,7 +175,7 @@ async fn logs_hold_request_ids_but_no_personal_data() {
     deployment.gateway.set_mode(GatewayMode::Rejecting("BadDeviceToken"));
     insert_overdue_trip(&deployment).await;
     let server = deployment.start_server().await;
-    let owner = server.client.with_token(&get_session_token(0));
+    let owner = server.build_user_client(0);
 
     let credentials = json!({ "email": UNKNOWN_RECIPIENT, "password": PASSWORD });
     for route in ["sign-up", "sign-up", "sign-in", "magic-links"] {
@@ -225,7 +224,7 @@ async fn photos_remove_deletes_row_and_files() {
     insert_population(&deployment.database, 1).await;
     import_catalogue(&deployment, &[]).await;
     let server = deployment.start_server().await;
-    let user = server.client.with_token(&get_session_token(0));
+    let user = server.build_user_client(0);
     let walk_id = get_id(&user.get("/v1/walks").await.expect_status(200)["items"][0]);
     let upload =
         user.upload_file(&format!("/v1/walks/{walk_id}/photos"), "photo", build_jpeg(8, 8)).await;
