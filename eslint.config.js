@@ -62,6 +62,7 @@ module.exports = defineConfig([
       '@typescript-eslint/no-floating-promises': 'error',
     },
   },
+  { files: ['**/__tests__/**'], rules: { 'import/no-restricted-paths': 'off' } },
   {
     files: ['**/*.config.{js,ts}'],
     languageOptions: { globals: { __dirname: 'readonly' } },

@@ -137,6 +137,15 @@ test('a 401 returns to sign-in and keeps the check-in', async () => {
   await expectText(/Back safe$/);
 });
 
+test('an unsent check-in shows on Sign in after signing out', async () => {
+  await checkInOffline();
+
+  await tapText('Profile');
+  await tapButtons('Sign out', 'Yes, sign out');
+
+  await expectText('Sign in again to send it.');
+});
+
 test('the tripper replaces a contact who deleted their data', async () => {
   const { sam, alex } = await server.createActiveTrip();
   const jo = await server.createUser('Jo');

@@ -56,10 +56,11 @@ export const location: LocationService = {
   startUpdates: (mode) =>
     Location.startLocationUpdatesAsync(LOCATION_TASK_NAME, {
       accuracy: Location.Accuracy.High,
-      timeInterval: MODE_SETTINGS[mode].intervalMs,
-      deferredUpdatesInterval: MODE_SETTINGS[mode].intervalMs,
-      // Android's default of 50 m would report nothing for someone who cannot move.
-      ...(Platform.OS === 'android' && { distanceInterval: 0 }),
+      ...(Platform.OS === 'android'
+        ? // The default distance of 50 m would report nothing for someone who cannot move.
+          { timeInterval: MODE_SETTINGS[mode].intervalMs, distanceInterval: 0 }
+        : // iOS ignores timeInterval. Android would lose deferred fixes when it ends the process.
+          { deferredUpdatesInterval: MODE_SETTINGS[mode].intervalMs }),
       // iOS pauses by default and never resumes.
       pausesUpdatesAutomatically: false,
       showsBackgroundLocationIndicator: true,

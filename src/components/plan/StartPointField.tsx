@@ -20,7 +20,7 @@ import { StartPointPicker } from './StartPointPicker';
 
 export function StartPointField(): ReactNode {
   const { clock } = useServices();
-  const { control, getValues, setValue } = useFormContext<TripFormValues>();
+  const { control, getFieldState, getValues, setValue } = useFormContext<TripFormValues>();
   const { field: start, fieldState } = useController({ control, name: 'start' });
   const { field: walk } = useController({ control, name: 'walk' });
   const currentPosition = useCurrentPosition();
@@ -32,7 +32,9 @@ export function StartPointField(): ReactNode {
     if (!chosenWalk) return;
     const suggestion = buildFormFromWalk(chosenWalk, clock.getNow());
     walk.onChange(suggestion.walk);
-    if (!getValues('title')) setValue('title', suggestion.title, { shouldValidate: true });
+    if (getValues('title')) return;
+    setValue('title', suggestion.title, { shouldValidate: true });
+    if (!getFieldState('due_at').isDirty) setValue('due_at', suggestion.due_at);
   }
 
   return (

@@ -1,11 +1,12 @@
 import { useIsMutating } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
+import { useStore } from 'zustand';
 
 import { Notice } from '@/components/ui/Notice';
-import { useAccountEntries } from '@/hooks/useAccountEntries';
 import { useAuth, useServices } from '@/hooks/useServices';
 import { useToast } from '@/hooks/useToast';
 import { TRIP_COMMAND_KEY } from '@/hooks/useTripCommand';
+import { selectAccountEntries } from '@/stores';
 import type { TripCommand } from '@/types/queue';
 import { formatCoordinates } from '@/utils/formatText';
 import { formatTimeWithZone } from '@/utils/formatTime';
@@ -13,14 +14,16 @@ import { getStartPoint } from '@/utils/geo';
 
 export function QueuedCommandNotices(): ReactNode {
   const { adapters, stores } = useServices();
-  const commands = useAccountEntries(stores.commands);
-  const isSignedIn = useAuth().status === 'signedIn';
+  const { status, accountId } = useAuth();
+  const isSignedIn = status === 'signedIn';
+  const allCommands = useStore(stores.commands);
+  const commands = isSignedIn ? selectAccountEntries(allCommands, accountId) : allCommands;
   const toast = useToast();
   // For its first seconds, a command shows as "Sending…" on its button.
   if (useIsMutating({ mutationKey: TRIP_COMMAND_KEY }) > 0) return null;
 
   return commands.map((command) => {
-    const { title, message } = describeCommand(command);
+    const { title, message } = describeCommand(command, isSignedIn);
     return (
       <Notice
         key={command.id}
@@ -42,14 +45,20 @@ export function QueuedCommandNotices(): ReactNode {
   });
 }
 
-function describeCommand(command: TripCommand): { title: string; message: string } {
+/** Anyone can read the sign-in screen, so there the message omits the title and start point. */
+function describeCommand(
+  command: TripCommand,
+  isSignedIn: boolean,
+): { title: string; message: string } {
   switch (command.kind) {
     case 'start':
       return {
         title: "Start not confirmed — don't rely on an alert yet, but check in as usual",
         message:
-          `I'm heading out: ${command.plan.title}. Start point: ${formatCoordinates(getStartPoint(command.plan))}. ` +
-          `I'm due back at ${formatTimeWithZone(command.plan.due_at)}. If you don't hear from me by then, please check on me.`,
+          (isSignedIn
+            ? `${command.plan.title}. Start point: ${formatCoordinates(getStartPoint(command.plan))}. `
+            : '') +
+          `I'm heading out, due back at ${formatTimeWithZone(command.plan.due_at)}. If you don't hear from me by then, please check on me.`,
       };
     case 'extend':
       return {

@@ -76,7 +76,7 @@ export function MapScreen({
           backgroundStyle={{ borderRadius: 20 }}
           onChange={setSheetIndex}
         >
-          <BottomSheetScrollView>
+          <BottomSheetScrollView keyboardShouldPersistTaps="handled">
             <View className="gap-3 px-5 pb-6">{children}</View>
           </BottomSheetScrollView>
         </BottomSheet>
