@@ -99,7 +99,7 @@ fn read_rows(bytes: &[u8]) -> anyhow::Result<Vec<Row>> {
     if text.trim_start().starts_with('{') {
         geojson_format::read_rows(&text)
     } else {
-        csv_format::read_rows(&text)
+        csv_format::read_rows(&text).context("invalid CSV (GeoJSON must start with `{`)")
     }
 }
 

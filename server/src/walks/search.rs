@@ -1,6 +1,6 @@
 use axum::{Json, extract::State};
-use serde::{Deserialize, Serialize};
-use sqlx::{PgExecutor, types::Json as JsonColumn};
+use serde::Serialize;
+use sqlx::PgConnection;
 use utoipa::ToSchema;
 use uuid::Uuid;
 
@@ -17,7 +17,7 @@ use crate::{
 
 const MAX_MARKER_COUNT: i64 = 3000;
 
-#[derive(Debug, Serialize, Deserialize, ToSchema)]
+#[derive(Serialize, ToSchema)]
 pub struct WalkSummary {
     id: Uuid,
     name: String,
@@ -55,7 +55,8 @@ pub async fn list_walks(
     QueryParams(page): QueryParams<PageParams>,
 ) -> ApiResult<Json<CountedList<WalkSummary>>> {
     let (search, page) = (search.parse_search()?, page.parse_page(MAX_PAGE_SIZE)?);
-    Ok(Json(search_walks(&state.pool, &search, page).await?))
+    let mut connection = state.pool.acquire().await?;
+    Ok(Json(search_walks(&mut connection, &search, page).await?))
 }
 
 /// Returns the start points of the matching walks, for the map: at most the nearest 3,000.
@@ -83,11 +84,11 @@ pub async fn list_walk_markers(
 }
 
 pub async fn search_walks(
-    executor: impl PgExecutor<'_>,
+    connection: &mut PgConnection,
     search: &Search,
     page: Page,
 ) -> sqlx::Result<CountedList<WalkSummary>> {
-    let row = sqlx::query_file!(
+    let rows = sqlx::query_file!(
         "src/walks/search_walks.sql",
         search.text,
         &search.tags as &[Tag],
@@ -97,7 +98,35 @@ pub async fn search_walks(
         page.limit,
         page.offset,
     )
-    .fetch_one(executor)
+    .fetch_all(&mut *connection)
     .await?;
-    Ok(CountedList { items: row.items.0, total_count: row.total_count })
+    let total_count = match rows.first() {
+        Some(row) => row.total_count,
+        None if page.offset == 0 => 0,
+        None => count_matches(connection, search).await?,
+    };
+    let items = rows.into_iter().map(|row| WalkSummary {
+        id: row.id,
+        name: row.name,
+        region: row.region,
+        lat: row.lat,
+        lng: row.lng,
+        length_km: row.length_km,
+        grade: row.grade,
+        good_for: row.good_for,
+        rating_avg: row.rating_avg,
+        rating_count: row.rating_count,
+        distance_km: row.distance_km,
+    });
+    Ok(CountedList { items: items.collect(), total_count })
+}
+
+async fn count_matches(connection: &mut PgConnection, search: &Search) -> sqlx::Result<i64> {
+    sqlx::query_scalar!(
+        r#"SELECT count(*) AS "count!" FROM match_walks($1, $2)"#,
+        search.text,
+        &search.tags as &[Tag],
+    )
+    .fetch_one(connection)
+    .await
 }

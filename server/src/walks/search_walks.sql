@@ -8,14 +8,9 @@ WITH matches AS MATERIALIZED (
     FROM match_walks($1, $2)
 ),
 page AS (SELECT * FROM matches ORDER BY sort_key, search_text, id LIMIT $6 OFFSET $7)
-SELECT (SELECT count(*) FROM matches) AS "total_count!",
-    to_json(ARRAY(
-        SELECT (
-            SELECT to_json(walk) FROM (
-                SELECT id, name, region, lat, lng, length_km, grade, matching_tags AS good_for,
-                    rating_avg, rating_count, get_distance_km($3, $4, lat, lng) AS distance_km
-                FROM walks WHERE id = page.id
-            ) walk
-        )
-        FROM page ORDER BY sort_key, search_text, id
-    )) AS "items!: JsonColumn<Vec<WalkSummary>>"
+SELECT walks.id, name, region, lat, lng, length_km, grade, rating_avg, rating_count,
+    matching_tags AS "good_for: Vec<Tag>",
+    get_distance_km($3, $4, lat, lng) AS distance_km,
+    (SELECT count(*) FROM matches) AS "total_count!"
+FROM page JOIN walks USING (id)
+ORDER BY sort_key, page.search_text, page.id
