@@ -9,6 +9,7 @@ const FAILURES = {
   captivePortal: [200, '<html>Accept the terms</html>'],
 };
 const REJECTION = [409, '{"code":"trip_alerted","message":"cannot extend"}'];
+const EARLIER_DUE_TIME = [422, '{"code":"invalid_fields","message":"due_at must be later"}'];
 const NOT_FOUND = [404, '{"code":"not_found","message":"resource not found"}'];
 
 export const RETRYABLE_MODES = ['offline', 'responseLost', ...Object.keys(FAILURES)];
@@ -56,6 +57,7 @@ export class StubServer {
     if (trip?.owner_id !== accountId) return NOT_FOUND;
 
     if (action === 'start' && trip.status === 'planned') trip.status = 'active';
+    if (action === 'extend' && body.due_at < trip.due_at) return EARLIER_DUE_TIME;
     if (action === 'extend') trip.due_at = body.due_at;
     if (action === 'check-in' || action === 'cancel') {
       Object.assign(trip, { status: 'returned', ended_at: new Date().toISOString() });

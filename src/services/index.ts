@@ -56,10 +56,12 @@ function syncDeviceOnStateChange(services: Services): void {
   );
 
   function syncDevice(): void {
-    if (stores.auth.getState().status === 'loading') return;
+    const { status } = stores.auth.getState();
+    if (status === 'loading') return;
     locationTask.syncUpdates().catch(logError);
     reminders.syncReminders().catch(logError);
-    syncBackgroundFlush().catch(logError);
+    // Unreadable storage may hide queue entries.
+    if (status !== 'unreadable') syncBackgroundFlush().catch(logError);
   }
 
   const { auth, commands, pings, tracks, recording, clockOffsetMs } = stores;

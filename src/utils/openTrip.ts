@@ -24,6 +24,11 @@ export function isEndCommand({ kind }: Pick<TripCommand, 'kind'>): boolean {
   return kind === 'check-in' || kind === 'cancel';
 }
 
+export function findQueuedDueAt(commands: TripCommand[], tripId: string): string | null {
+  const extensions = commands.filter((command) => command.kind === 'extend');
+  return extensions.findLast((extension) => extension.tripId === tripId)?.dueAt ?? null;
+}
+
 export function getAlertTime(plan: Pick<TripPlan, 'due_at' | 'grace_min'>): number {
   return Date.parse(plan.due_at) + plan.grace_min * MINUTE_MS;
 }
@@ -50,11 +55,10 @@ export function findDueTimeError(dueAt: number, now: number): string | null {
 }
 
 function applyCommands(plan: TripPlan, confirmed: Trip | null, commands: TripCommand[]): OpenTrip {
-  const tripCommands = commands.filter((command) => command.tripId === plan.id);
   return {
     plan,
     confirmed,
-    queuedDueAt: tripCommands.findLast((command) => command.kind === 'extend')?.dueAt ?? null,
-    isEndQueued: tripCommands.some(isEndCommand),
+    queuedDueAt: findQueuedDueAt(commands, plan.id),
+    isEndQueued: commands.some((command) => command.tripId === plan.id && isEndCommand(command)),
   };
 }

@@ -20,6 +20,8 @@ import { roundLatLng, toPosition } from '@/utils/geo';
 import { fitCamera, type MapCamera, ZOOM } from '@/utils/mapCamera';
 
 const DEFAULT_CAMERA = { center: DEFAULT_MAP_CENTER, zoom: ZOOM.region };
+/** Keeps fitted markers clear of the location button. */
+const MAP_INSETS = { top: 40, bottom: 0 };
 /** About 100 m: enough to sort by, without sending an exact position. */
 const ORIGIN_DECIMAL_COUNT = 3;
 
@@ -63,13 +65,14 @@ export default function ExploreScreen(): ReactNode {
 
   return (
     <Screen title="Explore" isTab isScrollable={false}>
-      <View className="px-5 pb-1">
+      <View className="px-5 py-1">
         <SearchField label="Search walks, tracks and towns" value={text} onChange={setText} />
       </View>
       <SearchFilters sort={sort} tags={tags} onSortChange={setSort} onTagsChange={setTags} />
       <View className="mt-1 h-[28%]">
         <MapView
           camera={camera}
+          insets={MAP_INSETS}
           clusteredPoints={markers}
           onPointPress={(id) => router.push(`/walks/${id}`)}
           onCenterChange={setMapCenter}

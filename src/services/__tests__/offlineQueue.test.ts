@@ -128,6 +128,19 @@ test('a check-in supersedes the unsent start and extension without reporting a r
   expect(device.services.stores.rejections.getState()).toEqual([]);
 });
 
+test('a start that was extended offline is sent with its latest due time', async () => {
+  const { server, device } = await createHeadlessDevice();
+  const plan = buildPlan();
+  const dueAt = '2027-01-08T06:00:00.000Z';
+  await device.services.queue.enqueueCommand(plan.id, { kind: 'start', plan });
+  await device.services.queue.enqueueCommand(plan.id, EXTENSION);
+
+  await sendCommand(device, plan.id, { kind: 'extend', dueAt });
+
+  expect(server.requests[0].body.due_at).toBe(dueAt);
+  expect(device.services.stores.rejections.getState()).toEqual([]);
+});
+
 test('a delayed extension carries the time of the tap', async () => {
   const { server, device, tripId } = await createDeviceOnTrip();
   await device.services.queue.enqueueCommand(tripId, EXTENSION);

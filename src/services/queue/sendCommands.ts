@@ -3,7 +3,7 @@ import type { Trip } from '@/types/api';
 import type { TripCommand } from '@/types/queue';
 import { isDefiniteRejection, isNotFound } from '@/utils/apiError';
 import { logError } from '@/utils/logError';
-import { isEndCommand } from '@/utils/openTrip';
+import { findQueuedDueAt, isEndCommand } from '@/utils/openTrip';
 
 import type { Core } from '../core';
 import { queryKeys } from '../queryCache';
@@ -42,7 +42,7 @@ export async function sendCommands(core: Core): Promise<void> {
   }
 }
 
-async function sendCommand({ api, session }: Core, command: TripCommand): Promise<Trip> {
+async function sendCommand({ api, session, stores }: Core, command: TripCommand): Promise<Trip> {
   if (command.kind === 'extend') {
     return api.trips.extendTrip(command.tripId, {
       due_at: command.dueAt,
@@ -50,7 +50,10 @@ async function sendCommand({ api, session }: Core, command: TripCommand): Promis
     });
   }
   if (command.kind === 'start') {
-    await api.trips.savePlan(command.plan);
+    // The first due time may have passed while offline, and the server would refuse it.
+    const due_at =
+      findQueuedDueAt(stores.commands.getState(), command.tripId) ?? command.plan.due_at;
+    await api.trips.savePlan({ ...command.plan, due_at });
     if (session.getSignedInAccountId() !== command.accountId) {
       throw new Error('the account changed between saving the plan and starting it');
     }
@@ -60,10 +63,19 @@ async function sendCommand({ api, session }: Core, command: TripCommand): Promis
 
 async function handleRejection(core: Core, command: TripCommand, error: unknown): Promise<void> {
   core.cache.refetchQueries(queryKeys.trips);
-  // The command superseded a start that never arrived, so the server has nothing to end.
-  if (isEndCommand(command) && isNotFound(error)) return;
+  if (isRedundant(core, command, error)) return;
   await recordRejection(core, command, error, {
     title: REJECTION_TITLES[command.kind],
     plan: command.kind === 'start' ? command.plan : undefined,
   });
+}
+
+/** Whether the server is already in the state that the rejected command asked for. */
+function isRedundant({ cache }: Core, command: TripCommand, error: unknown): boolean {
+  if (command.kind === 'extend') {
+    const trip = cache.getCurrentTrips()?.find(({ id }) => id === command.tripId);
+    return trip !== undefined && Date.parse(trip.due_at) >= Date.parse(command.dueAt);
+  }
+  // An end that superseded an unsent start has no trip to end.
+  return isEndCommand(command) && isNotFound(error);
 }
