@@ -4,9 +4,10 @@ use std::{fs, net::TcpListener, process::Output};
 
 use chrono::Utc;
 use futures_util::{StreamExt, future::join_all};
+use reqwest::Method;
 use tempfile::NamedTempFile;
 use test_support::{
-    api_client::ApiClient,
+    api_client::{ApiClient, send_request},
     files::build_jpeg,
     population::{self, insert_population, schedule_trips},
     server_process::Deployment,
@@ -41,6 +42,28 @@ async fn invalid_setting_stops_startup_with_its_name(
 
     assert!(!output.status.success());
     assert!(String::from_utf8_lossy(&output.stderr).contains(variable), "{output:?}");
+}
+
+#[rstest]
+#[case("true", 202)]
+#[case("false", 429)]
+#[tokio::test]
+async fn trust_proxy_decides_whether_forwarded_address_is_rate_limited(
+    #[case] trust_proxy: &str,
+    #[case] expected_status: u16,
+) {
+    let mut deployment = create_deployment().await;
+    deployment.environment.insert("TRUST_PROXY", trust_proxy.to_owned());
+    deployment.environment.insert("AUTH_REQUESTS_PER_MINUTE", "1".to_owned());
+    let server = deployment.start_server().await;
+    let send_with_header = |forwarded_for: &str| {
+        let request = server.client.build_request(Method::POST, "/v1/auth/magic-links");
+        let body = json!({ "email": "sam@example.com" });
+        send_request(request.header("x-forwarded-for", forwarded_for).json(&body))
+    };
+
+    send_with_header("192.0.2.9, 192.0.2.1").await.expect_status(202);
+    send_with_header("192.0.2.9, 192.0.2.2").await.expect_status(expected_status);
 }
 
 #[tokio::test]

@@ -81,10 +81,10 @@ impl User {
 
 impl TestApp {
     pub async fn spawn() -> Self {
-        Self::spawn_with(|_| {}).await
+        Self::spawn_with_auth_limit(120).await
     }
 
-    pub async fn spawn_with(configure: impl FnOnce(&mut AppOptions)) -> Self {
+    pub async fn spawn_with_auth_limit(auth_requests_per_minute: u32) -> Self {
         let database = TestDatabase::create().await;
         let clock = Arc::new(FakeClock::freeze_at("2027-01-08T00:00:00Z".parse().unwrap()));
         let gateway = MockGateway::start();
@@ -96,7 +96,7 @@ impl TestApp {
         let mailer = Arc::new(FakeMailer::default());
         let photo_directory = TempDir::new().unwrap();
         let photo_url = Url::from_directory_path(&photo_directory).unwrap();
-        let mut options = AppOptions {
+        let state = App::new(AppOptions {
             database: database.options.clone(),
             database_pool_size: 4,
             clock: clock.clone(),
@@ -105,10 +105,8 @@ impl TestApp {
             photo_store: PhotoStore::from_url(&photo_url).unwrap(),
             public_url: "https://backby.example".parse().unwrap(),
             trust_proxy: false,
-            auth_requests_per_minute: 120.try_into().unwrap(),
-        };
-        configure(&mut options);
-        let state = App::new(options);
+            auth_requests_per_minute: auth_requests_per_minute.try_into().unwrap(),
+        });
 
         let listener = tokio::net::TcpListener::bind("127.0.0.1:0").await.unwrap();
         let anonymous = ApiClient::new(format!("http://{}", listener.local_addr().unwrap()));
