@@ -14,8 +14,9 @@ function buildProject(platform) {
     moduleNameMapper: { '^@/(.*)$': '<rootDir>/src/$1' },
     transform: { '\\.mjs$': babelTransform },
     transformIgnorePatterns: [
-      'node_modules/(?!.*(react-native|expo|nativewind|standard-navigation|@shopify|@gorhom|@rnmapbox))',
-      'node_modules/(@react-native/babel-preset|babel-preset-expo|react-native-worklets/plugin)',
+      '/node_modules/(?!@?react-native|@?expo|standard-navigation|lucide-react-native|@gorhom)',
+      // Babel cannot transform its own plugins.
+      '/node_modules/(.*babel|react-native-[a-z]+/plugin/)',
     ],
   };
 }

@@ -52,7 +52,7 @@ export class StubServer {
     if (action === 'trips' && !this.trips.has(body.id)) {
       this.trips.set(body.id, { ...body, owner_id: accountId, status: 'planned', ended_at: null });
     }
-    if (!tripId) return [200, '{}'];
+    if (resource !== 'trips' || !tripId) return [200, '{}'];
     const trip = this.trips.get(tripId);
     if (trip?.owner_id !== accountId) return NOT_FOUND;
 

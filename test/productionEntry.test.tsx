@@ -25,6 +25,7 @@ jest.mock('expo-notifications', () => {
   };
 });
 jest.mock('@rnmapbox/maps', () => ({}));
+jest.mock('@react-native-community/datetimepicker', () => ({}));
 jest.mock('@react-native-community/netinfo', () =>
   jest.requireActual('@react-native-community/netinfo/jest/netinfo-mock'),
 );

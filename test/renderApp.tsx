@@ -24,6 +24,11 @@ export const server = new ServerFixtures(
 
 configure({ asyncUtilTimeout: 20_000 });
 
+// A real server's responses arrive between a test's steps, so updates outside `act` are expected.
+beforeEach(() => {
+  globalThis.IS_REACT_ACT_ENVIRONMENT = false;
+});
+
 beforeAll(async () => {
   const serverArguments = ['--port', String(port), '--scratch-database', `backby_jest_${port}`];
   serverProcess = spawn('cargo', ['run', '--quiet', '--example', 'dev', '--', ...serverArguments], {

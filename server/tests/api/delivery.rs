@@ -141,6 +141,21 @@ async fn safe_waits_for_alert_that_is_being_sent() {
 }
 
 #[tokio::test]
+async fn safe_waits_for_lease_of_timed_out_alert() {
+    let trip = TripFixture::create_with_queued_alert().await;
+    trip.app.gateway.set_mode(GatewayMode::Hanging);
+    trip.app.run_pipeline().await;
+    trip.send_command("check-in").await.expect_status(200);
+    trip.app.gateway.set_mode(GatewayMode::Healthy);
+
+    trip.app.advance_time(TimeDelta::seconds(29)).await;
+    assert_eq!(trip.app.gateway.count_requests(), 1);
+
+    trip.app.advance_time(TimeDelta::seconds(1)).await;
+    assert_eq!(trip.app.list_push_kinds(&trip.contact), ["safe"]);
+}
+
+#[tokio::test]
 async fn alert_cancelled_during_failed_send_is_not_retried() {
     let trip = TripFixture::create_with_queued_alert().await;
     let app = &trip.app;
