@@ -17,6 +17,7 @@ export function buildPlan(overrides) {
     due_at: new Date(NOW + 2 * HOUR_MS).toISOString(),
     grace_min: 30,
     share_location: true,
+    contact_ids: ['alex'],
     ...overrides,
   };
 }

@@ -4,7 +4,8 @@ import type { Trip, TripPlan } from '@/types/api';
 import type { OpenTrip, TripCommand } from '@/types/queue';
 
 /** `graceEnded` means that the alert is due but this phone has not heard from the server. */
-export type TripPhase = 'unconfirmed' | 'active' | 'dueSoon' | 'overdue' | 'graceEnded' | 'alerted';
+export type TripPhase =
+  'unconfirmed' | 'noContacts' | 'active' | 'dueSoon' | 'overdue' | 'graceEnded' | 'alerted';
 
 export function isOpen(trip: Trip): boolean {
   return ['active', 'overdue', 'alerted'].includes(trip.status);
@@ -36,6 +37,7 @@ export function getAlertTime(plan: Pick<TripPlan, 'due_at' | 'grace_min'>): numb
 export function getTripPhase({ confirmed }: OpenTrip, now: number): TripPhase {
   if (!confirmed) return 'unconfirmed';
   if (confirmed.status === 'alerted') return 'alerted';
+  if (confirmed.contact_ids.length === 0) return 'noContacts';
   if (now > getAlertTime(confirmed)) return 'graceEnded';
   const timeUntilDueMs = Date.parse(confirmed.due_at) - now;
   if (confirmed.status === 'overdue' || timeUntilDueMs < 0) return 'overdue';

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { useController } from 'react-hook-form';
 
+import { AppText } from '@/components/ui/AppText';
 import { Avatar } from '@/components/ui/Avatar';
 import { RowCard } from '@/components/ui/Card';
 import { FieldError } from '@/components/ui/FieldError';
@@ -45,6 +46,9 @@ export function ContactsField({
   return (
     <>
       <QueryStatus query={contacts} subject="your contacts" rowCount={1} />
+      {contacts.data && options.length === 0 && (
+        <AppText color="secondary">No contacts to choose from yet.</AppText>
+      )}
       <RowCard>
         {options.map((option) => (
           <CheckboxRow

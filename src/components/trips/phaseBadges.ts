@@ -3,6 +3,7 @@ import type { TripPhase } from '@/utils/openTrip';
 
 export const PHASE_BADGES: Record<TripPhase, BadgeProps> = {
   unconfirmed: { label: 'Not confirmed', tone: 'warning' },
+  noContacts: { label: 'Nobody to alert', tone: 'danger' },
   active: { label: 'Trip running', tone: 'success' },
   dueSoon: { label: 'Due soon', tone: 'warning' },
   overdue: { label: 'Overdue', tone: 'danger' },

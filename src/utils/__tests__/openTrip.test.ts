@@ -44,3 +44,7 @@ test.each([
     expect(getTripPhase(buildOpenTrip(), NOW + minutes * MINUTE_MS)).toBe(expectedPhase);
   },
 );
+
+test('a trip whose last contact has left is not shown as running normally', () => {
+  expect(getTripPhase(buildOpenTrip({ contact_ids: [] }), NOW)).toBe('noContacts');
+});
