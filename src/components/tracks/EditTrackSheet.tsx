@@ -1,13 +1,10 @@
 import type { ReactNode } from 'react';
 import { useController } from 'react-hook-form';
-import { View } from 'react-native';
 import * as z from 'zod';
 
-import { AppText } from '@/components/ui/AppText';
-import { ChipGroup } from '@/components/ui/Chip';
 import { FormSheet } from '@/components/ui/FormSheet';
 import { TextField } from '@/components/ui/TextField';
-import { TagChips } from '@/components/walks/TagChips';
+import { TagField } from '@/components/walks/TagChips';
 import { API_LIMITS } from '@/constants/apiLimits.generated';
 import { TAGS } from '@/constants/walks';
 import { useApiForm } from '@/hooks/useApiForm';
@@ -27,14 +24,7 @@ export function EditTrackSheet({ track, onClose }: { track: Track; onClose(): vo
   return (
     <FormSheet title="Edit track" form={form} onSubmit={update.mutateAsync} onClose={onClose}>
       <TextField control={form.control} name="name" label="Track name" selectTextOnFocus />
-      <View>
-        <AppText variant="label" color="secondary">
-          What is it good for?
-        </AppText>
-        <ChipGroup>
-          <TagChips selectedTags={field.value} onChange={field.onChange} />
-        </ChipGroup>
-      </View>
+      <TagField selectedTags={field.value} onChange={field.onChange} />
     </FormSheet>
   );
 }

@@ -30,7 +30,7 @@ export function Sheet({
   const requestClose = hasUnsavedChanges ? () => setIsConfirmingClose(true) : onClose;
 
   return (
-    <Overlay className="justify-end" onClose={requestClose}>
+    <Overlay onClose={requestClose}>
       <KeyboardAvoidingView
         behavior="padding"
         style={{ flex: 1, justifyContent: 'flex-end' }}

@@ -1,9 +1,6 @@
 import { type ReactNode, useState } from 'react';
-import { View } from 'react-native';
 
-import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
-import { ChipGroup } from '@/components/ui/Chip';
 import { FieldError } from '@/components/ui/FieldError';
 import { Sheet } from '@/components/ui/Sheet';
 import { useRateWalk } from '@/hooks/useWalks';
@@ -11,7 +8,7 @@ import type { Walk } from '@/types/api';
 import { describeError } from '@/utils/apiError';
 
 import { RatingInput } from './RatingStars';
-import { TagChips } from './TagChips';
+import { TagField } from './TagChips';
 
 export function RateSheet({ walk, onClose }: { walk: Walk; onClose(): void }): ReactNode {
   const [stars, setStars] = useState(walk.own_rating?.stars ?? 0);
@@ -32,14 +29,7 @@ export function RateSheet({ walk, onClose }: { walk: Walk; onClose(): void }): R
   return (
     <Sheet title="Rate this walk" footer={footer} onClose={onClose}>
       <RatingInput value={stars} onChange={setStars} />
-      <View>
-        <AppText variant="label" color="secondary">
-          What is it good for?
-        </AppText>
-        <ChipGroup>
-          <TagChips selectedTags={tags} excludedTags={walk.excluded_tags} onChange={setTags} />
-        </ChipGroup>
-      </View>
+      <TagField selectedTags={tags} excludedTags={walk.excluded_tags} onChange={setTags} />
     </Sheet>
   );
 }

@@ -1,6 +1,8 @@
 import type { ReactNode } from 'react';
+import { View } from 'react-native';
 
-import { Chip } from '@/components/ui/Chip';
+import { AppText } from '@/components/ui/AppText';
+import { Chip, ChipGroup } from '@/components/ui/Chip';
 import { TAG_LABELS, TAGS } from '@/constants/walks';
 import type { Tag } from '@/types/api';
 import { toggleItem } from '@/utils/toggleItem';
@@ -21,4 +23,17 @@ export function TagChips({ selectedTags, excludedTags = [], onChange }: TagChips
       onPress={() => onChange(toggleItem(selectedTags, tag))}
     />
   ));
+}
+
+export function TagField(props: TagChipsProps): ReactNode {
+  return (
+    <View>
+      <AppText variant="label" color="secondary">
+        What is it good for?
+      </AppText>
+      <ChipGroup>
+        <TagChips {...props} />
+      </ChipGroup>
+    </View>
+  );
 }
