@@ -71,7 +71,7 @@ export default function AlertDetailScreen(): ReactNode {
       {isError && (
         <Notice tone="warning" title="These details may be out of date" actions={retryActions} />
       )}
-      <AlertContent alert={alert} now={now} />
+      <AlertContent key={alert.trip_id} alert={alert} now={now} />
       <AlertedContacts alert={alert} now={now} />
     </Screen>
   );
